@@ -1,0 +1,4 @@
+import { buildFunctions } from "@/functions/src/buildFunctions";
+import { localReceiptVerifier } from "./localReceiptVerifier";
+
+module.exports = buildFunctions({ verifier: localReceiptVerifier });
