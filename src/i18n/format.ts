@@ -3,6 +3,7 @@ import { lightFormat } from "date-fns/lightFormat";
 import type { TFunction } from "i18next";
 import type { Day, Instant } from "@/src/model/entities";
 import { inPoundsAndOunces, roundToGram } from "@/src/model/weight";
+import { madeOnce } from "@/src/utils/madeOnce";
 import { MINUTE, PLAIN_DAY, dayOf, daysBetween, instantOf } from "@/src/utils/time";
 import type { Habits } from "./habits";
 import { translatorFor } from "./translator";
@@ -23,8 +24,11 @@ export interface Format extends Habits {
     day(day: Day, style?: DayStyle): string;
     /** "Today", "Yesterday" or the date. */
     nearDay(day: Day, today: Day): string;
+    moment(instant: Instant, now: Instant): string;
     /** Whole minutes, rounded down. */
     duration(length: number): string;
+    /** Under a minute, or ahead of this phone's clock, both of these read "just now". */
+    since(instant: Instant, now: Instant): string;
     ago(instant: Instant, now: Instant): string;
     /** Undefined before the birth. */
     age(birthDate: Day | undefined, on: Day): string | undefined;
@@ -34,20 +38,11 @@ export interface Format extends Habits {
     money(amount: number, currency: string): string;
 }
 
-/** Making an Intl formatter is slow on Hermes, so each is made once, when first needed. */
-function madeOnce<K, V>(make: (key: K) => V): (key: K) => V {
-    const made = new Map<K, V>();
-    return (key) => {
-        const value = made.get(key) ?? make(key);
-        made.set(key, value);
-        return value;
-    };
-}
-
 /** Uses only DateTimeFormat and NumberFormat: Hermes lacks most of the rest of Intl. */
 export function createFormat(habits: Habits): Format {
     const { t } = translatorFor(habits.language);
     const { locale, hour24, weightUnit } = habits;
+    // Making a formatter is slow on Hermes.
     const dates = madeOnce(
         (style: DayStyle) => new Intl.DateTimeFormat(locale, { ...DAY_STYLES[style], timeZone: "UTC" }),
     );
@@ -78,6 +73,8 @@ export function createFormat(habits: Habits): Format {
             return t("units.daysHours", { days: Math.floor(hours / 24), hours: hours % 24 });
         },
 
+        moment: (instant, now) => `${format.nearDay(dayOf(instant), dayOf(now))}, ${format.time(instant)}`,
+        since: (instant, now) => (now - instant < MINUTE ? t("units.justNow") : format.duration(now - instant)),
         ago: (instant, now) =>
             now - instant < MINUTE ? t("units.justNow") : t("units.ago", { length: format.duration(now - instant) }),
 

@@ -1,5 +1,6 @@
 import { createInstance, type i18n } from "i18next";
 import type { Language } from "@/src/model/starterRoutine";
+import { madeOnce } from "@/src/utils/madeOnce";
 import { de } from "./locales/de";
 import { en } from "./locales/en";
 
@@ -10,15 +11,10 @@ declare module "i18next" {
 }
 
 const resources = { en: { translation: en }, de: { translation: de } };
-const translators = new Map<Language, i18n>();
-
-export function translatorFor(language: Language): i18n {
-    let translator = translators.get(language);
-    if (!translator) {
-        translator = createInstance();
-        // React and the report's template do the escaping.
-        void translator.init({ lng: language, resources, initAsync: false, interpolation: { escapeValue: false } });
-        translators.set(language, translator);
-    }
+/** One instance for each language, so that nothing has to wait for a change of language. */
+export const translatorFor = madeOnce((language: Language): i18n => {
+    const translator = createInstance();
+    // React and the report's template do the escaping.
+    void translator.init({ lng: language, resources, initAsync: false, interpolation: { escapeValue: false } });
     return translator;
-}
+});

@@ -36,6 +36,7 @@ export type Reason =
     | "routine-full"
     | "history-incomplete"
     | "purchase-failed"
+    | "purchase-unconfirmed"
     | "nothing-to-restore"
     | "photo-unreadable";
 

@@ -32,7 +32,7 @@ export function supersedes(next: Stored, previous: Stored | undefined): boolean 
     return !previous.deleted && (next.deleted || next.updatedAt > previous.updatedAt);
 }
 
-export function fieldsOf<C extends Collection>(entry: Entry<C>): Fields[C] {
+export function fieldsOf<C extends Collection>(entry: Fields[C] & Envelope): Fields[C] {
     const { id, createdBy, updatedAt, deleted, syncState, ...fields } = entry as Entry;
     return fields as Fields[C];
 }

@@ -71,6 +71,10 @@ export type HealthRecord<T extends RecordType = RecordType> = RecordContent<T> &
     restored?: boolean;
 };
 
+export function isAccident(event: CareEvent): boolean {
+    return event.potty?.includes("accident") === true;
+}
+
 /** Naps and walks are the kinds that can be given an end. */
 export function canEnd(kind: EventKind): kind is "nap" | "walk" {
     return kind === "nap" || kind === "walk";

@@ -15,10 +15,10 @@ export function dotted(...parts: (string | false | undefined)[]): string {
 }
 
 /** Keeps letters and digits of any script, so that the name is valid on every file system. */
-export function fileName(words: (string | undefined)[], extension: string): string {
-    return `${words
+export function fileStem(...words: (string | undefined)[]): string {
+    const runs = words
         .join(" ")
         .normalize("NFC")
-        .match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu)
-        ?.join("-")}.${extension}`;
+        .match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu);
+    return runs?.join("-") ?? "";
 }

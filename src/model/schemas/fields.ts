@@ -32,6 +32,10 @@ export const optionalDay: OptionalString = tidyString().test(
 
 export const requiredDay: StringSchema<string> = optionalDay.required(problem("date"));
 
+export function notAfter<S extends OptionalString>(day: S, today: string): S {
+    return day.test("past", problem("future"), (value) => value === undefined || value <= today);
+}
+
 export const instant: NumberSchema<number | undefined> = number().integer().min(0).max(LIMITS.maxInstant);
 
 export const wallTime: StringSchema<string> = string()

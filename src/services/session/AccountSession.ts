@@ -34,6 +34,14 @@ export interface AccountState {
     online: boolean;
 }
 
+export function endToAnnounce({ ended, departing }: AccountState): EndedSpace | undefined {
+    return departing ? undefined : ended[0];
+}
+
+export function ownSpace({ spaces }: Pick<AccountState, "spaces">): SpaceSession | undefined {
+    return spaces.find(({ me }) => me.role === "owner");
+}
+
 interface SavedSpaces {
     memberships: Membership[];
     shownId?: string;
@@ -190,8 +198,7 @@ export class AccountSession {
             ended.push({ spaceId, cause, puppyName: puppy?.name });
         }
 
-        const space =
-            spaces.find((each) => each === before.space) ?? spaces.find(({ me }) => me.role === "owner") ?? spaces[0];
+        const space = spaces.find((each) => each === before.space) ?? ownSpace({ spaces }) ?? spaces[0];
         this.state.setState({ spaces, space, ended, confirmed: true });
         for (const each of spaces) {
             if (!before.spaces.includes(each) || (each === space && each !== before.space))

@@ -101,6 +101,8 @@ export class SpaceSession implements SpaceAddress {
 
     /** Runs `read` on the whole history. It waits for the first load as long as that makes headway. */
     async readWhole<T>(read: (data: SpaceSync) => Promise<T>): Promise<T> {
+        // A space that is not on screen loads nothing by itself.
+        if (!this.stopWatching && !this.data.isLoaded()) this.connect(true);
         for (;;) {
             const before = this.data.status.getState();
             if (this.data.isLoaded()) {

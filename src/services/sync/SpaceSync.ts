@@ -141,6 +141,7 @@ export class SpaceSync implements SpaceReader {
     }
 
     /** What is known under each id, tombstones included. */
+    lookUp<C extends Collection>(collection: C, ids: readonly string[]): Promise<Map<string, Stored<C>>>;
     async lookUp(collection: Collection, ids: readonly string[]): Promise<Map<string, Stored>> {
         const unsent = this.outbox.of(collection);
         const queued = ids.flatMap((id) => unsent.get(id) ?? []);

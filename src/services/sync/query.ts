@@ -18,6 +18,7 @@ export interface Query<C extends Collection = Collection> {
 /** An event's instant, or a dated document's day as UTC midnight. */
 export function timeOf(doc: Doc): number {
     if ("at" in doc) return doc.at;
+    if ("givenOn" in doc) return Date.parse(doc.givenOn);
     return "date" in doc ? Date.parse(doc.date) : 0;
 }
 

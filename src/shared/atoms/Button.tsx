@@ -27,7 +27,6 @@ export function Button({ label, onPress, look = "solid", icon, danger, busy, dis
 
     return (
         <Tappable
-            aria-label={label}
             aria-busy={busy}
             disabled={disabled || busy}
             onPress={() => onPress()}

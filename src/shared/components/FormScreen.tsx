@@ -8,7 +8,7 @@ import { goBack } from "@/src/shared/navigation";
 import { Screen, type ScreenProps } from "./Screen";
 import { Submit } from "./Submit";
 
-interface FormScreenProps extends Pick<ScreenProps, "title" | "onBack" | "children"> {
+interface FormScreenProps extends Pick<ScreenProps, "title" | "header" | "onBack" | "children"> {
     form: FormStatus;
     submitLabel?: string;
 }

@@ -8,7 +8,7 @@ import { useTask } from "./useTask";
 /** What every input takes. */
 export interface Field<T> {
     value: T;
-    onChange(value: T): void;
+    onChange(value: NoInfer<T>): void;
     error?: string;
 }
 

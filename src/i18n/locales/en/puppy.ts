@@ -1,0 +1,35 @@
+export const puppy = {
+    title: "Puppy profile",
+    unnamed: "the puppy",
+    createTitle: "Who's the puppy?",
+    createText: "Only the name is needed. You can add the rest later.",
+    create: "Create space",
+    name: "Name",
+    breed: "Breed",
+    sex: "Sex",
+    sexes: { female: "Female", male: "Male", unknown: "Unknown" },
+    age: "Age",
+    birthDate: "Birth date",
+    homeDate: "Home date",
+    forCareCard: "For the care card",
+    careNotes: "Care notes",
+    careNotesHint: "Food, house rules, where things are.",
+    vetPhone: "Vet's phone",
+    microchip: "Microchip",
+    ownerEdits: "Only the owner can change the profile.",
+};
+
+export const care = {
+    title: "Care card",
+    addNotes: "Add food, house rules and the vet's number to the profile, and whoever takes over finds them here.",
+    noNotes: "The owner hasn't left any notes yet.",
+    call: "Call the vet: {{phone}}",
+    cannotCall: "No call was started.",
+    given: "Given at {{time}} by {{name}}",
+    due: "Due {{date}}, not logged as given",
+    sections: {
+        next: { title: "Next in the routine", empty: "Nothing more today." },
+        medicine: { title: "Today's medicine", empty: "None logged today." },
+        latest: { title: "Last logged", empty: "Nothing so far." },
+    },
+};

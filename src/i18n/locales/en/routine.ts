@@ -1,0 +1,21 @@
+export const routine = {
+    example: "This routine is an example. Adjust it with your vet's guidance.",
+    ticksItself: "A step ticks itself when you log its kind within 90 minutes of its time.",
+    ownerEdits: "Only the owner can change it.",
+    add: "Add step",
+    newStep: "New step",
+    editStep: "Edit step",
+    label: "Label",
+    moveUp: "Move up",
+    moveDown: "Move down",
+    empty: "No routine yet",
+    emptyText: "Add a step with the plus, or start from our example.",
+    emptyForMember: "The owner's steps will show up here.",
+    reset: "Reset to starter routine",
+    resetting: {
+        title: "Reset the routine?",
+        message: "Your steps are replaced by the starter routine. The journal stays as it is.",
+        yes: "Reset",
+    },
+    deleting: { title: "Delete this step?", message: "It's removed from everyone's routine.", yes: "Delete" },
+};

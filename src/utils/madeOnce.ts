@@ -1,0 +1,9 @@
+/** Remembers what `make` gave for each key. */
+export function madeOnce<K, V>(make: (key: K) => V): (key: K) => V {
+    const made = new Map<K, V>();
+    return (key) => {
+        let value = made.get(key);
+        if (value === undefined) made.set(key, (value = make(key)));
+        return value;
+    };
+}
