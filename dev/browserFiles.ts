@@ -24,9 +24,7 @@ export const browserFiles: DeviceFiles = {
     },
 
     async printAndShare({ html }) {
-        const page = window.open(urlOf([html], "text/html"));
-        if (!page) throw new Error("The browser blocked the report's window");
-        page.addEventListener("load", () => page.print());
+        if (!window.open(urlOf([html], "text/html"))) throw new Error("The browser blocked the report's window");
     },
 
     async pick() {
