@@ -65,7 +65,7 @@ export class Outbox {
                 else this.edit(edited, number).set(key, parcel);
             }
             // What fits on one page is never split, so an event and its tick are saved in one atomic write.
-            const fits = (this.pages.at(-1)?.size ?? 0) + appended.length <= PAGE_SIZE;
+            const fits = (this.pages.at(-1)?.size ?? 0) + Math.min(appended.length, PAGE_SIZE) <= PAGE_SIZE;
             const first = this.pages.length - Number(fits);
             for (const [offset, part] of chunk(appended, PAGE_SIZE).entries()) {
                 for (const [key, parcel] of part) this.edit(edited, first + offset).set(key, parcel);

@@ -14,14 +14,14 @@ export function Figure({ label, value }: FigureProps): ReactNode {
     const { t } = useTranslation();
     return (
         <View accessible style={styles.figure}>
-            <Text type="fine" tone="muted">
-                {label}
-            </Text>
             {value === undefined ? (
                 <Text tone="muted">{t("common.notEnoughData")}</Text>
             ) : (
                 <Text type="heading">{value}</Text>
             )}
+            <Text type="fine" tone="muted">
+                {label}
+            </Text>
         </View>
     );
 }

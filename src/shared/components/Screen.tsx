@@ -71,7 +71,7 @@ const useStyles = themedStyles(({ colors }) => ({
     hidden: { display: "none" },
     fill: { flex: 1 },
     wash: { position: "absolute", top: 0, left: 0, right: 0, height: 220 },
-    header: { ...COLUMN, minHeight: 60, paddingLeft: SPACE.md, paddingRight: SPACE.sm },
+    header: { ...COLUMN, minHeight: 60, paddingVertical: SPACE.sm, paddingLeft: SPACE.md, paddingRight: SPACE.sm },
     headerWithBack: { paddingLeft: SPACE.xs },
     content: { ...COLUMN, flexGrow: 1, gap: SPACE.md, padding: SPACE.md, paddingTop: SPACE.xs },
     footer: { ...COLUMN, gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },

@@ -8,6 +8,7 @@ import { Row } from "@/src/shared/atoms/Row";
 import { Text } from "@/src/shared/atoms/Text";
 import { useDiscardQuestion } from "@/src/shared/hooks/useDiscardQuestion";
 import { InputContext } from "@/src/shared/inputs/TextField";
+import { hideToast } from "@/src/shared/store/toast";
 import { themedStyles } from "@/src/shared/theme/themedStyles";
 import { COLUMN_WIDTH, RADIUS, SPACE } from "@/src/shared/theme/tokens";
 import { Scrim } from "./Scrim";
@@ -36,7 +37,10 @@ export function Sheet({ title, onClose, dirty, children }: SheetProps): ReactNod
         if (!dirty || (await mayDiscard())) onClose();
     }
 
-    useEffect(() => modal.current?.present(), []);
+    useEffect(() => {
+        hideToast();
+        modal.current?.present();
+    }, []);
 
     useEffect(() => {
         const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -56,6 +60,7 @@ export function Sheet({ title, onClose, dirty, children }: SheetProps): ReactNod
             stackBehavior="push"
             enablePanDownToClose={!dirty}
             enableContentPanningGesture={false}
+            overDragResistanceFactor={0}
             keyboardBlurBehavior="restore"
             // Also called after unmounting, when another sheet may have taken this one's place.
             onDismiss={() => modal.current && onClose()}

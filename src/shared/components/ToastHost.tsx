@@ -6,13 +6,14 @@ import { Row } from "@/src/shared/atoms/Row";
 import { Tappable } from "@/src/shared/atoms/Tappable";
 import { Text } from "@/src/shared/atoms/Text";
 import { useToast } from "@/src/shared/store/toast";
+import { NEUTRALS } from "@/src/shared/theme/palettes";
 import { themedStyles } from "@/src/shared/theme/themedStyles";
-import { inverseOf } from "@/src/shared/theme/themes";
+import { themeFor } from "@/src/shared/theme/themes";
 import { COLUMN, RADIUS, SPACE, TAB_BAR_HEIGHT, TOUCH } from "@/src/shared/theme/tokens";
 import { ThemeContext, useTheme } from "@/src/shared/theme/useTheme";
 import { dotted } from "@/src/utils/text";
 
-/** Floats above the tab bar, dark on a light screen and light on a dark one. */
+/** Floats above the tab bar. It is dark in both schemes: a white flash would not be welcome at three in the morning. */
 export function ToastHost(): ReactNode {
     const styles = useStyles();
     const theme = useTheme();
@@ -32,7 +33,7 @@ export function ToastHost(): ReactNode {
             style={[styles.dock, !toast?.action && styles.seeThrough, { bottom: bottom + TAB_BAR_HEIGHT }]}
         >
             {toast && (
-                <ThemeContext value={inverseOf(theme)}>
+                <ThemeContext value={themeFor(theme.paletteId, "dark")}>
                     <View testID="toast" style={styles.toast}>
                         <Row style={styles.line}>
                             <Icon
@@ -70,7 +71,9 @@ const useStyles = themedStyles((theme) => ({
         paddingHorizontal: SPACE.sm + SPACE.xs,
         paddingVertical: SPACE.xs,
         borderRadius: RADIUS.lg,
-        backgroundColor: inverseOf(theme).colors.ground,
+        borderWidth: 1,
+        borderColor: NEUTRALS.dark.outline,
+        backgroundColor: NEUTRALS.dark.ground,
         boxShadow: `0 4px 16px ${theme.colors.shadow}`,
     },
     line: { minHeight: TOUCH },

@@ -7,6 +7,7 @@ import type { Field } from "@/src/shared/hooks/useForm";
 import { themedStyles } from "@/src/shared/theme/themedStyles";
 import { RADIUS, SPACE } from "@/src/shared/theme/tokens";
 import { FieldFrame } from "./FieldFrame";
+import { useEqualShare } from "./useEqualShare";
 
 interface ChoiceProps<T extends string> extends Field<T> {
     label: string;
@@ -24,6 +25,7 @@ export function Choice<T extends string>({
     onChange,
 }: ChoiceProps<T>): ReactNode {
     const styles = useStyles();
+    const share = useEqualShare();
     return (
         <FieldFrame label={label}>
             <View role="radiogroup" aria-label={label} style={styles.options}>
@@ -36,7 +38,7 @@ export function Choice<T extends string>({
                             role="radio"
                             aria-checked={checked}
                             onPress={() => onChange(option)}
-                            style={[styles.option, checked && styles.checked]}
+                            style={[styles.option, share, checked && styles.checked]}
                         >
                             {icons && <Icon name={icons[option]} size={16} tone={tone} />}
                             <Text type="label" tone={tone} centered>
@@ -53,8 +55,6 @@ export function Choice<T extends string>({
 const useStyles = themedStyles(({ colors }) => ({
     options: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
     option: {
-        flexGrow: 1,
-        minWidth: "31%",
         flexDirection: "row",
         alignItems: "center",
         gap: SPACE.xs,

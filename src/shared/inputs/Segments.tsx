@@ -5,6 +5,7 @@ import { Text } from "@/src/shared/atoms/Text";
 import type { Field } from "@/src/shared/hooks/useForm";
 import { themedStyles } from "@/src/shared/theme/themedStyles";
 import { RADIUS, SPACE } from "@/src/shared/theme/tokens";
+import { useEqualShare } from "./useEqualShare";
 
 interface SegmentsProps<T> extends Field<T> {
     label: string;
@@ -21,6 +22,7 @@ export function Segments<T extends string | number>({
     onChange,
 }: SegmentsProps<T>): ReactNode {
     const styles = useStyles();
+    const share = useEqualShare();
     return (
         <View role="tablist" aria-label={label} style={styles.track}>
             {options.map((option) => (
@@ -29,7 +31,7 @@ export function Segments<T extends string | number>({
                     role="tab"
                     aria-selected={option === value}
                     onPress={() => onChange(option)}
-                    style={[styles.segment, option === value && styles.active]}
+                    style={[styles.segment, share, option === value && styles.active]}
                 >
                     <Text type="label" tone={option === value ? "onAccent" : "muted"} centered>
                         {nameOf(option)}
@@ -50,6 +52,6 @@ const useStyles = themedStyles(({ colors }) => ({
         borderColor: colors.border,
         backgroundColor: colors.card,
     },
-    segment: { flexGrow: 1, minWidth: "33%", padding: SPACE.xs, borderRadius: RADIUS.md - 2 },
+    segment: { padding: SPACE.xs, borderRadius: RADIUS.md - 2 },
     active: { backgroundColor: colors.accent },
 }));

@@ -29,10 +29,6 @@ const THEMES = recordOf(PALETTE_IDS, (paletteId) =>
     })),
 );
 
-export function inverseOf({ paletteId, scheme }: Theme): Theme {
-    return THEMES[paletteId][scheme === "light" ? "dark" : "light"];
-}
-
 /** A palette that this version does not know, as a newer phone may have chosen, gives the first. */
 export function themeFor(paletteId: string | undefined, scheme: Scheme): Theme {
     return THEMES[PALETTE_IDS.find((id) => id === paletteId) ?? PALETTE_IDS[0]][scheme];

@@ -13,7 +13,7 @@ import { plotGrowth, type Frame, type GrowthPoint, type Weighing } from "../serv
 const HEIGHT = 220;
 
 function frameFor(width: number): Frame {
-    return { left: 52, right: width - 10, top: 10, bottom: HEIGHT - 26 };
+    return { left: 56, right: width - 10, top: 10, bottom: HEIGHT - 26 };
 }
 
 interface GrowthChartProps {
@@ -57,7 +57,7 @@ export function GrowthChart({ weighings, birthDate }: GrowthChartProps): ReactNo
                     <Fragment key={value}>
                         <Line x1={frame.left} x2={frame.right} y1={y} y2={y} stroke={colors.border} />
                         <AxisLabel
-                            x={frame.left - 8}
+                            x={frame.left - 10}
                             y={y}
                             anchor="end"
                         >{`${format.number(value)} ${format.weightUnit}`}</AxisLabel>

@@ -7,7 +7,7 @@ import { Icon } from "@/src/shared/atoms/Icon";
 import { Row } from "@/src/shared/atoms/Row";
 import { Text } from "@/src/shared/atoms/Text";
 import { useFormat } from "@/src/shared/hooks/useFormat";
-import { SPACE } from "@/src/shared/theme/tokens";
+import { SPACE, TOUCH } from "@/src/shared/theme/tokens";
 import { useTheme } from "@/src/shared/theme/useTheme";
 import { dotted } from "@/src/utils/text";
 
@@ -47,7 +47,7 @@ export function ChecklistItem({ item, doneBy, isNext }: ChecklistRow): ReactNode
 }
 
 const styles = StyleSheet.create({
-    row: { paddingVertical: SPACE.sm },
+    row: { minHeight: TOUCH, paddingVertical: SPACE.sm },
     words: { flex: 1, rowGap: 0 },
     wideTime: { minWidth: 64 },
     label: { flexGrow: 1 },

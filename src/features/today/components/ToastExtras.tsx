@@ -31,11 +31,11 @@ export function ToastExtras({ eventId, onDetails }: ToastExtrasProps): ReactNode
     }
 
     return (
-        <Row wrap style={{ rowGap: 0 }}>
+        <Row wrap gap="xs">
             {onDetails && <PottyChips value={details} onChange={handleDetails} />}
             {/* A third line would cover the log buttons of a short screen. */}
             <Chip
-                icon="create-outline"
+                icon={onDetails && !isShort ? undefined : "create-outline"}
                 iconOnly={isShort && onDetails !== undefined}
                 label={t("today.addNote")}
                 onPress={handleAdd}

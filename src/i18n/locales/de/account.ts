@@ -1,7 +1,7 @@
 import type { Texts } from "../../Texts";
 
 export const account: Texts["account"] = {
-    tagline: "Der Tag deines Welpen, geteilt mit allen, die helfen.",
+    tagline: "Der Tag deines Welpen,\ngeteilt mit allen, die helfen.",
     promises: {
         tap: "Ein Tipp genügt, auch ohne Empfang",
         shared: "Familie, Gassi-Service und Sitter auf einem Stand",

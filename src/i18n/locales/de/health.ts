@@ -77,7 +77,7 @@ export const health: Texts["health"] = {
 };
 
 export const report: Texts["report"] = {
-    button: "Tierarztbericht (PDF)",
+    button: "Arztbericht (PDF)",
     title: "Tierarztbericht",
     chart: "Wachstumskurve",
     change: "Änderung",

@@ -13,7 +13,7 @@ export const today: Texts["today"] = {
     noPotty: "Noch kein Eintrag",
     usual: "Üblicher Abstand",
     towardUsual: "Bisherige Zeit, gemessen am üblichen Abstand",
-    lastPoop: "Letztes Häufchen",
+    lastPoop: "Letzter Kot",
     since: "Seit {{time}}",
     wokeUp: "Aufgewacht",
     backHome: "Wieder da",

@@ -1,5 +1,5 @@
 export const account = {
-    tagline: "Your puppy's day, shared with everyone who helps.",
+    tagline: "Your puppy's day,\nshared with everyone who helps.",
     promises: {
         tap: "One tap to log, even with no signal",
         shared: "Family, walker and sitter on one page",
