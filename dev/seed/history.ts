@@ -42,7 +42,7 @@ export function newDoc<C extends Collection>(author: Person, at: number, fields:
 }
 
 /** A Lehmer generator: the same seed gives the same history. */
-function seededRandom(seed: number): () => number {
+export function seededRandom(seed: number): () => number {
     let state = (seed % 2_147_483_646) + 1;
     return () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
 }

@@ -32,7 +32,11 @@ export async function tourAsNewcomer(tour: Tour) {
     await phone.tap(t("account.forgot"));
     await stop("forgot-password");
     await phone.tap(t("common.back"), t("common.back"), t("account.signUp"));
-    await phone.fill({ [t("account.name")]: "Noor", [t("account.email")]: `${crypto.randomUUID()}@pupfolk.test`, [t("account.password")]: "long enough" });
+    await phone.fill({
+        [t("account.name")]: "Noor",
+        [t("account.email")]: `${crypto.randomUUID()}@pupfolk.test`,
+        [t("account.password")]: "long enough",
+    });
     await stop("sign-up");
     await phone.tap(t("account.signUp"));
     await stop("paywall", phone.page.getByRole("radio"));
@@ -93,7 +97,15 @@ export async function tourAsOwner(tour: Tour, { spaceId, owner }) {
 
     await phone.tab(t("tabs.more"));
     await stop("more");
-    for (const key of ["puppy.title", "trends.title", "plan.title", "settings.title", "backup.title", "deletion.space", "deletion.account"]) {
+    for (const key of [
+        "puppy.title",
+        "trends.title",
+        "plan.title",
+        "settings.title",
+        "backup.title",
+        "deletion.space",
+        "deletion.account",
+    ]) {
         await phone.tap(t(key));
         await stop(key.replace(".title", ""));
         await phone.tap(back);
