@@ -1,6 +1,9 @@
-/** Phones listen over WebChannel, as browsers do. Firestore's Node build would use gRPC, which behaves differently. */
-module.exports = (path, options) =>
-    options.defaultResolver(
-        path,
-        /^@?firebase\/firestore/.test(path) ? { ...options, conditions: ["browser", "require", "default"] } : options,
-    );
+/**
+ * Resolves the full Firestore SDK to its browser build, which listens over WebChannel as the React Native build
+ * does; the Node build uses gRPC. Firestore Lite uses `fetch` in every build and needs no override.
+ */
+module.exports = function resolveModule(specifier, options) {
+    const isFullSdk = /^@?firebase\/firestore$/.test(specifier);
+    const conditions = isFullSdk ? ["browser", "require", "default"] : options.conditions;
+    return options.defaultResolver(specifier, { ...options, conditions });
+};

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { plantDocuments } from "@/dev/seed/plant";
 import { MINUTE } from "@/src/utils/time";
 import { connectAs } from "../support/client";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { HOUR, MINUTE } from "@/src/utils/time";
 import { play } from "./support/play";
 import { scenarios } from "./support/scenario";

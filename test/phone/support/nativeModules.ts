@@ -4,7 +4,10 @@ jest.mock("react-native-worklets", () => jest.requireActual("react-native-workle
 jest.mock("@react-native-async-storage/async-storage", () =>
     jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
-jest.mock("react-native-reanimated/mock", () => ({ ...jest.requireActual("react-native-reanimated/mock"), useReducedMotion: () => false }));
+jest.mock("react-native-reanimated/mock", () => ({
+    ...jest.requireActual("react-native-reanimated/mock"),
+    useReducedMotion: () => false,
+}));
 jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/mock"));
 jest.mock("@react-native-community/datetimepicker", () => ({
     __esModule: true,

@@ -3,9 +3,9 @@ import { PORTS } from "@/dev/addresses";
 import { adminDb } from "@/dev/seed/admin";
 import { plantAccount, plantDocuments, plantMember } from "@/dev/seed/plant";
 import { COLLECTIONS } from "@/src/model/documents";
-import { connectAs } from "../../support/client";
 import { plantFamily } from "../../support/family";
 import { Relay } from "../../support/Relay";
+import { connectDevice } from "./connectDevice";
 import { pastEvents } from "./scenario";
 
 /** A killed app's timers must not keep the test process alive. */
@@ -51,8 +51,9 @@ export async function emulatorStage(memberCount: number, history = 60) {
 
         async networkFor(account) {
             const relay = await Relay.open();
-            // A phone keeps its sign-in across restarts. These sign in at each start, so that must always work.
-            return Object.assign(relay, { connect: () => connectAs(account, { ...relay.ports, auth: PORTS.auth }) });
+            // Auth bypasses the relay: a phone restores its persisted session, but these devices sign in at each start.
+            const ports = { ...relay.ports, auth: PORTS.auth };
+            return Object.assign(relay, { connect: () => connectDevice(account, ports) });
         },
 
         async setPlan(active: boolean) {

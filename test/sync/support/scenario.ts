@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { deleteRecord, mayDelete, saveRecord } from "@/src/features/health/services/records";
 import { deleteEvent, editEvent, logEvent } from "@/src/features/journal/services/logging";
 import { editPuppy } from "@/src/features/puppy/services/profile";

@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { inventHistory } from "@/dev/seed/history";
 import { deleteEvent } from "@/src/features/journal/services/logging";
 import { COLLECTIONS } from "@/src/model/documents";

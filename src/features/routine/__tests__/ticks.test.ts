@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { deleteEvent, editEvent, logEvent } from "@/src/features/journal/services/logging";
 import { starterRoutine } from "@/src/model/starterRoutine";
 import { tickId } from "@/src/model/ticks";

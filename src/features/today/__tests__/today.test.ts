@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { tips } from "@/src/i18n/locales/en/tips";
 import { DAY, HOUR, MINUTE } from "@/src/utils/time";
 import { formatFor, offlineSpace, parcelOf } from "@/test/support/offlineSpace";

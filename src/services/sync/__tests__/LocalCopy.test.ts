@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { MemoryStore } from "@/test/support/MemoryStore";
 import { LocalCopy } from "../LocalCopy";
 
