@@ -3,7 +3,7 @@ import { join, resolve } from "node:path";
 import { expect, type Browser, type BrowserContextOptions, type Page } from "@playwright/test";
 import { PASSWORD } from "@/dev/seed/plant";
 
-const EXPORT = resolve(__dirname, "../../../dev/dist");
+const EXPORT_DIRECTORY = resolve("dev/dist");
 const ORIGIN = "http://127.0.0.1:8082";
 
 export type PhoneOptions = BrowserContextOptions & { time?: string | number };
@@ -26,9 +26,9 @@ export class Phone {
         });
         await context.grantPermissions(["local-network-access", "clipboard-read", "clipboard-write"]);
         await context.route(`${ORIGIN}/**`, (route) => {
-            const file = join(EXPORT, decodeURIComponent(new URL(route.request().url()).pathname));
+            const file = join(EXPORT_DIRECTORY, decodeURIComponent(new URL(route.request().url()).pathname));
             return route.fulfill({
-                path: existsSync(file) && statSync(file).isFile() ? file : join(EXPORT, "index.html"),
+                path: existsSync(file) && statSync(file).isFile() ? file : join(EXPORT_DIRECTORY, "index.html"),
             });
         });
         if (time) await context.clock.install({ time });

@@ -1,0 +1,4 @@
+import { exportApp } from "./exportApp";
+
+console.log("Exporting the dev entry for web to dev/dist…");
+exportApp("dev", ["web"]);
