@@ -3,7 +3,7 @@ import { v7 as uuidV7 } from "uuid";
 import type { Collection, Doc, Fields } from "@/src/model/documents";
 import type { CareEvent, EventKind } from "@/src/model/entities";
 import type { Account } from "@/src/model/family";
-import { itemToTick, tickId } from "@/src/model/ticks";
+import { chooseItemToTick, findTickCandidates, tickId } from "@/src/model/ticks";
 import type { Parcel } from "@/src/services/sync/Transport";
 import { MINUTE, daysUpTo, dayOf, instantOf, wallTimeOf } from "@/src/utils/time";
 import { withoutUndefined } from "@/src/utils/withoutUndefined";
@@ -63,7 +63,7 @@ export function inventHistory({ people, routine, days, until, seed }: HistoryOpt
     const parcels: Parcel[] = [];
 
     for (const [dayNumber, date] of daysUpTo(dayOf(until), days).entries()) {
-        const ticked = new Set<string>();
+        const tickedItemIds = new Set<string>();
         for (const [step, [time, kind, minutes]] of DAY_PLAN.entries()) {
             const at = instantOf(date, time) + Math.round((random() - 0.5) * 16 * MINUTE);
             if (at > until) break;
@@ -84,9 +84,9 @@ export function inventHistory({ people, routine, days, until, seed }: HistoryOpt
             const doc = newDoc<"events">(author, at, withoutUndefined(event));
             parcels.push({ collection: "events", doc });
 
-            const item = itemToTick(routine, ticked, kind, wallTimeOf(at));
+            const item = chooseItemToTick(findTickCandidates(routine, kind, wallTimeOf(at)), tickedItemIds);
             if (!item) continue;
-            ticked.add(item.id);
+            tickedItemIds.add(item.id);
             const tick = newDoc<"ticks">(author, at, { routineItemId: item.id, date, eventId: doc.id });
             parcels.push({ collection: "ticks", doc: { ...tick, id: tickId(doc) } });
         }

@@ -21,22 +21,20 @@ export function byOrder(a: Item, b: Item): number {
     return a.order - b.order || compareText(a.id, b.id);
 }
 
-/**
- * The earliest unticked item of the kind within 90 minutes on the wall clock. If all are ticked, it is the earliest
- * of them again, so that deleting one of two duplicate logs leaves the item done.
- */
-export function itemToTick(
-    routine: Item[],
-    ticked: { has(id: string): boolean },
-    kind: EventKind,
-    wallTime: string,
-): Item | undefined {
-    const inWindow = routine
-        .filter(
-            (item) => item.kind === kind && Math.abs(minutesOf(item.time) - minutesOf(wallTime)) <= TICK_WINDOW_MINUTES,
-        )
+/** Returns the items of `kind` within `TICK_WINDOW_MINUTES` of `wallTime`, earliest first. */
+export function findTickCandidates(routine: Item[], kind: EventKind, wallTime: string): Item[] {
+    const eventMinutes = minutesOf(wallTime);
+    return routine
+        .filter((item) => item.kind === kind && Math.abs(minutesOf(item.time) - eventMinutes) <= TICK_WINDOW_MINUTES)
         .sort(byTime);
-    return inWindow.find((item) => !ticked.has(item.id)) ?? inWindow[0];
+}
+
+/**
+ * Returns the first of `candidates` that is not in `tickedItemIds`. If all are ticked it returns the first again,
+ * so that deleting one of two duplicate events leaves the item ticked.
+ */
+export function chooseItemToTick(candidates: Item[], tickedItemIds: ReadonlySet<string>): Item | undefined {
+    return candidates.find((item) => !tickedItemIds.has(item.id)) ?? candidates[0];
 }
 
 /** A tick counts only while a live event of the same author matches it. */

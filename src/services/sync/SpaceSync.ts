@@ -11,7 +11,7 @@ import { applyChange, type Change } from "./changes";
 import { Follower } from "./Follower";
 import { LocalCopy, type Advance } from "./LocalCopy";
 import { Outbox } from "./Outbox";
-import { matcher, newestFirst, type Query } from "./query";
+import { createMatcher, newestFirst, type Query } from "./query";
 import { Sender } from "./Sender";
 import type { SpaceReader } from "./SpaceReader";
 import type { Parcel, Transport } from "./Transport";
@@ -127,7 +127,7 @@ export class SpaceSync implements SpaceReader {
             ...query,
             where: (doc) => !unsent.has(doc.id) && (!where || where(doc)),
         });
-        const matches = matcher(query);
+        const matches = createMatcher(query);
         for (const doc of unsent.values()) if (!doc.deleted && matches(doc)) found.push(doc);
         const newest = found.sort(newestFirst).slice(0, limit);
         return newest.map((doc) => (unsent.has(doc.id) ? this.markUnsent(doc) : doc));

@@ -1,8 +1,10 @@
 import type { Collection, Doc } from "@/src/model/documents";
-import type { EventKind, PottyDetail, RecordType } from "@/src/model/entities";
+import { EVENT_KINDS, POTTY_DETAILS, RECORD_TYPES } from "@/src/model/entities";
 import { compareText } from "@/src/utils/lists";
 
-export type Tag = EventKind | PottyDetail | RecordType | "photo";
+export const TAGS = [...EVENT_KINDS, ...POTTY_DETAILS, ...RECORD_TYPES, "photo"] as const;
+
+export type Tag = (typeof TAGS)[number];
 
 /** `from`, `to` and `tag` are answered from the index; `where` has to open the shards that those leave. */
 export interface Query<C extends Collection = Collection> {
@@ -22,19 +24,19 @@ export function timeOf(doc: Doc): number {
     return "date" in doc ? Date.parse(doc.date) : 0;
 }
 
-export function tagsOf(doc: Doc): Tag[] {
-    const tags: Tag[] = [];
-    if ("kind" in doc) tags.push(doc.kind);
-    if ("type" in doc) tags.push(doc.type);
-    if ("potty" in doc && doc.potty) tags.push(...doc.potty);
-    if ("photoKey" in doc) tags.push("photo");
-    return tags;
+export function hasTag(doc: Doc, tag: Tag): boolean {
+    if (tag === "photo") return "photoKey" in doc;
+    if ("kind" in doc && doc.kind === tag) return true;
+    if ("type" in doc) return doc.type === tag;
+    const pottyDetails: Tag[] | undefined = "potty" in doc ? doc.potty : undefined;
+    return pottyDetails?.includes(tag) ?? false;
 }
 
-export function matcher({ from = -Infinity, to = Infinity, tag, where }: Query): (doc: Doc) => boolean {
+export function createMatcher({ from = -Infinity, to = Infinity, tag, where }: Query): (doc: Doc) => boolean {
     return (doc) => {
+        if (tag && !hasTag(doc, tag)) return false;
         const time = timeOf(doc);
-        return time >= from && time <= to && (!tag || tagsOf(doc).includes(tag)) && (!where || where(doc));
+        return time >= from && time <= to && (!where || where(doc));
     };
 }
 

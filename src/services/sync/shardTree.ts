@@ -1,12 +1,13 @@
 import { supersedes, type Doc, type Stored } from "@/src/model/documents";
 import { chunk, compareText, groupBy } from "@/src/utils/lists";
-import { matcher, newestFirst, tagsOf, timeOf, type Query, type Tag } from "./query";
+import { TAGS, createMatcher, hasTag, newestFirst, timeOf, type Query, type Tag } from "./query";
 
 // A collection on disk is a copy-on-write B-tree ordered by id. Ids are version 7 UUIDs, so neighbours in time
 // share a shard, and each link says which times and tags lie below it. See docs/sync.md.
 
 const MAX_SHARD_CHARS = 24_000;
 const MAX_LINKS = 24;
+const PREFETCH_COUNT = 3;
 
 export interface Link {
     key: number;
@@ -30,8 +31,10 @@ export interface Draft {
 
 type Summary = Pick<Link, "earliest" | "latest" | "tags">;
 
-function summaryOf(doc: Doc): Summary {
-    return { earliest: timeOf(doc), latest: timeOf(doc), tags: tagsOf(doc) };
+function summarizeDocs(docs: Doc[]): Summary {
+    const times = docs.map(timeOf);
+    const tags = TAGS.filter((tag) => docs.some((doc) => hasTag(doc, tag)));
+    return { earliest: Math.min(...times), latest: Math.max(...times), tags };
 }
 
 function linkTo(key: number, fromId: string, parts: Summary[]): Link {
@@ -56,8 +59,8 @@ function packDocs(docs: Stored[], fromId: string, draft: Draft): Link[] {
     if (text.length > MAX_SHARD_CHARS && half > 0 && middle) {
         return [...packDocs(docs.slice(0, half), fromId, draft), ...packDocs(docs.slice(half), middle.id, draft)];
     }
-    const live = docs.filter((doc) => !doc.deleted);
-    return [linkTo(draft.add({ docs }, text), fromId, live.map(summaryOf))];
+    const liveDocs = docs.filter((doc) => !doc.deleted);
+    return [linkTo(draft.add({ docs }, text), fromId, [summarizeDocs(liveDocs)])];
 }
 
 function packLinks(all: Link[], draft: Draft): Link[] {
@@ -128,31 +131,35 @@ export async function lookUpInTree(top: Link[], ids: readonly string[], open: Op
     return found.flat();
 }
 
-/** Opens shards newest first, and stops once none that is left could hold a newer match. */
-export async function searchTree(top: Link[], query: Query, open: OpenShard): Promise<Doc[]> {
+/** Visits shards newest first, and stops when no remaining shard can hold one of the newest `query.limit` matches. */
+export async function searchTree(rootLinks: Link[], query: Query, openShard: OpenShard): Promise<Doc[]> {
     const { from = -Infinity, to = Infinity, tag, limit = Infinity } = query;
-    const matches = matcher(query);
-    const waiting: Link[] = [];
-    let found: Doc[] = [];
+    const isMatch = createMatcher(query);
+    /** Sorted by `latest`, so the newest link is last. */
+    const pendingLinks: Link[] = [];
+    let matches: Doc[] = [];
 
-    function consider(links: Link[]): void {
+    function enqueueLinks(links: Link[]): void {
         for (const link of links) {
-            if (link.latest >= from && link.earliest <= to && (!tag || link.tags.includes(tag))) waiting.push(link);
+            const isInRange = link.latest >= from && link.earliest <= to;
+            if (isInRange && (!tag || link.tags.includes(tag))) pendingLinks.push(link);
         }
-        waiting.sort((a, b) => a.latest - b.latest);
+        pendingLinks.sort((a, b) => a.latest - b.latest);
     }
 
-    consider(top);
-    for (let link = waiting.pop(); link; link = waiting.pop()) {
-        const oldestKept = found[limit - 1];
-        if (oldestKept && link.latest < timeOf(oldestKept)) break;
-        const shard = await open(link.key);
+    enqueueLinks(rootLinks);
+    for (let link = pendingLinks.pop(); link; link = pendingLinks.pop()) {
+        const lastMatch = matches[limit - 1];
+        if (lastMatch && link.latest < timeOf(lastMatch)) break;
+        // `openShard` caches, so prefetching overlaps storage latency. A single match is usually in the first shard.
+        const prefetchLinks = limit > 1 ? pendingLinks.slice(-PREFETCH_COUNT) : [];
+        const [shard] = await Promise.all([openShard(link.key), ...prefetchLinks.map(({ key }) => openShard(key))]);
         if ("links" in shard) {
-            consider(shard.links);
+            enqueueLinks(shard.links);
             continue;
         }
-        found.push(...shard.docs.filter((doc): doc is Doc => !doc.deleted && matches(doc)).reverse());
-        if (found.length >= limit) found = found.sort(newestFirst).slice(0, limit);
+        matches.push(...shard.docs.filter((doc): doc is Doc => !doc.deleted && isMatch(doc)).reverse());
+        if (matches.length >= limit) matches = matches.sort(newestFirst).slice(0, limit);
     }
-    return found.sort(newestFirst);
+    return matches.sort(newestFirst);
 }

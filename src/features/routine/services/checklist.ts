@@ -1,6 +1,13 @@
 import type { Entry } from "@/src/model/documents";
 import type { CareEvent, Day, Instant } from "@/src/model/entities";
-import { TICK_WINDOW_MINUTES, byTime, countingTicks, itemToTick, tickId } from "@/src/model/ticks";
+import {
+    TICK_WINDOW_MINUTES,
+    byTime,
+    chooseItemToTick,
+    countingTicks,
+    findTickCandidates,
+    tickId,
+} from "@/src/model/ticks";
 import { put, type Change } from "@/src/services/sync/changes";
 import type { SpaceReader } from "@/src/services/sync/SpaceReader";
 import { HOUR, dayOf, minutesOf, wallTimeOf } from "@/src/utils/time";
@@ -34,11 +41,14 @@ export async function readChecklist(data: SpaceReader, now: Instant): Promise<Ch
     return routine.map((item) => ({ item, doneBy: doneBy.get(item.id), isNext: item === next }));
 }
 
-/** The tick to write with an event, if it meets an item of the routine. */
-export async function planTick(data: SpaceReader, id: string, { kind, at }: CareEvent): Promise<Change[]> {
+/** Returns the tick to write with the event `eventId`, or an empty list if no routine item matches. */
+export async function planTick(data: SpaceReader, eventId: string, { kind, at }: CareEvent): Promise<Change[]> {
     const date = dayOf(at);
-    const [routine, ticks] = await Promise.all([data.find("routineItems", { tag: kind }), readTicks(data, date)]);
-    const ticked = new Set(ticks.flatMap(({ tick }) => (tick.eventId === id ? [] : tick.routineItemId)));
-    const item = itemToTick(routine, ticked, kind, wallTimeOf(at));
-    return item ? [put("ticks", tickId({ id, kind, at }), { routineItemId: item.id, date, eventId: id })] : [];
+    const candidates = findTickCandidates(await data.find("routineItems", { tag: kind }), kind, wallTimeOf(at));
+    // Existing ticks affect the choice only between several candidates, so most taps skip this read.
+    const ticks = candidates.length > 1 ? await readTicks(data, date) : [];
+    const tickedItemIds = ticks.filter(({ tick }) => tick.eventId !== eventId).map(({ tick }) => tick.routineItemId);
+    const item = chooseItemToTick(candidates, new Set(tickedItemIds));
+    if (!item) return [];
+    return [put("ticks", tickId({ id: eventId, kind, at }), { routineItemId: item.id, date, eventId })];
 }
