@@ -32,6 +32,8 @@ export const browserFiles: DeviceFiles = {
         return file && { size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) };
     },
 
+    deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
+
     // Downloads belong to the browser.
     clearSaved: () => Promise.resolve(),
 };

@@ -34,6 +34,8 @@ export interface DeviceFiles {
     printAndShare(file: PrintedFile): Promise<void>;
     /** Undefined when the person cancels. */
     pick(): Promise<PickedFile | undefined>;
+    /** Deletes a picker's temporary copy. A `uri` outside the app's cache is left unchanged. */
+    deleteTemporaryFile(uri: string): void;
     /** Removes the saved files, so that the next person to sign in finds none. */
     clearSaved(): Promise<void>;
 }

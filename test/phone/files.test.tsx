@@ -51,6 +51,19 @@ test("a backup is saved, shared, read back through the picker, and cleared on si
     expect(file.exists).toBe(false);
 });
 
+test("deleteTemporaryFile deletes a file in the cache directory", () => {
+    const uri = cached("picked.jpg", "original");
+    phoneFiles.deleteTemporaryFile(uri);
+    expect(new File(uri).exists).toBe(false);
+});
+
+test("deleteTemporaryFile keeps a file outside the cache directory", () => {
+    const file = new File(Paths.document, "original.jpg");
+    file.create();
+    phoneFiles.deleteTemporaryFile(file.uri);
+    expect(file.exists).toBe(true);
+});
+
 describeMediaStore("the dev entry's folder on a phone", {
     store: phoneMediaStore,
     fileWith: (content) => cached("photo.jpg", content),

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import type { DeviceFiles } from "@/src/services/DeviceFiles";
@@ -46,6 +46,11 @@ export const phoneFiles: DeviceFiles = {
         const file = new File(appFolder(SAVED), "picked");
         await new File(asset.uri).move(file, { overwrite: true });
         return { size: file.size, bytes: () => file.bytes() };
+    },
+
+    deleteTemporaryFile(uri) {
+        const file = new File(uri);
+        if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
     },
 
     async clearSaved() {

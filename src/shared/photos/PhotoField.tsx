@@ -12,6 +12,7 @@ import { Row } from "@/src/shared/atoms/Row";
 import type { Field } from "@/src/shared/hooks/useForm";
 import { useTask } from "@/src/shared/hooks/useTask";
 import { FieldFrame } from "@/src/shared/inputs/FieldFrame";
+import { useKeeper } from "@/src/shared/providers/session";
 import { SPACE } from "@/src/shared/theme/tokens";
 import { Photo } from "./Photo";
 import { usePhotoUri } from "./usePhotoUri";
@@ -23,6 +24,7 @@ interface PhotoFieldProps extends Field<PhotoEdit> {
 
 export function PhotoField({ savedKey, value, onChange }: PhotoFieldProps): ReactNode {
     const { t } = useTranslation();
+    const { files } = useKeeper().services;
     const task = useTask();
     const [denied, setDenied] = useState(false);
     const keptKey = value === undefined ? savedKey : undefined;
@@ -30,7 +32,7 @@ export function PhotoField({ savedKey, value, onChange }: PhotoFieldProps): Reac
 
     function handlePick(source: PhotoSource): void {
         void task.run(async () => {
-            const picked = await pickPhoto(source);
+            const picked = await pickPhoto(source, files);
             setDenied(picked === "denied");
             if (typeof picked === "object") onChange(picked);
         });
