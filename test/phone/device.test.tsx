@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { notificationAsync } from "expo-haptics";
 import { launchCameraAsync, requestCameraPermissionsAsync } from "expo-image-picker";
@@ -84,6 +85,13 @@ test("the back key closes a sheet, but asks first once something is typed", asyn
     await act(async () => expect(subscribe.mock.lastCall[1]()).toBe(true));
     await press("Discard");
     await waitFor(() => expect(screen.queryByLabelText("Weight")).not.toBeOnTheScreen());
+});
+
+test("a setting that cannot be written to storage shows an error toast", async () => {
+    await openApp("/settings");
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error("database or disk is full"));
+    fireEvent.press(await screen.findByRole("radio", { name: "Dark" }));
+    expect(await screen.findByTestId("toast")).toHaveTextContent(/Not saved/);
 });
 
 test("a screen reader moves a routine step with an action", async () => {

@@ -33,9 +33,9 @@ interface AppProvidersProps {
 export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
     const [keeper] = useState(() => new SessionKeeper(services));
     const { ready, session, fault } = useStore(keeper.state);
-    const settingsRead = useSettings((settings) => settings.isRead);
+    const areSettingsHydrated = useSettings((settings) => settings.isHydrated);
     const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-    const canShow = (ready || fault !== undefined) && settingsRead && (fontsLoaded || fontError !== null);
+    const canShow = (ready || fault !== undefined) && areSettingsHydrated && (fontsLoaded || fontError !== null);
     useReconnection(session?.connection);
 
     useEffect(() => {

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { Failure } from "@/src/model/Failure";
 import type { Language } from "@/src/model/starterRoutine";
 import type { WeightUnit } from "@/src/model/weight";
 import { SETTINGS_KEY } from "@/src/services/storage/keys";
@@ -17,23 +18,22 @@ export interface Settings {
     errand?: { to: "join"; code: string } | { to: "subscribe" };
 }
 
-export const useSettings = create(
-    persist<Settings & { isRead: boolean }, [], [], Settings>(
-        () => ({ appearance: "system", lessonsDone: [], isRead: false }),
-        {
-            name: SETTINGS_KEY,
-            storage: createJSONStorage(() => AsyncStorage),
-            partialize: ({ isRead, ...settings }) => settings,
-            // Also called when the settings cannot be read; the defaults then stand.
-            onRehydrateStorage: () => markAsRead,
-        },
-    ),
-);
-
-function markAsRead(): void {
-    useSettings.setState({ isRead: true });
+interface SettingsState extends Settings {
+    isHydrated: boolean;
 }
 
-export function changeSettings(changes: Partial<Settings>): void {
-    useSettings.setState(changes);
+export const useSettings = create(
+    persist<SettingsState, [], [], Settings>(() => ({ appearance: "system", lessonsDone: [], isHydrated: false }), {
+        name: SETTINGS_KEY,
+        storage: createJSONStorage(() => AsyncStorage),
+        partialize: ({ isHydrated, ...settings }) => settings,
+        // The callback also runs when the read fails; the defaults then apply.
+        onRehydrateStorage: () => () => changeSettings({ isHydrated: true }),
+    }),
+);
+
+/** Applies `changes` at once. If they cannot be persisted, they last until the app restarts and `onError` is called. */
+export function changeSettings(changes: Partial<SettingsState>, onError?: (error: Failure) => void): void {
+    const write = Promise.resolve(useSettings.setState(changes));
+    write.catch((error: unknown) => onError?.(new Failure("not-saved", error)));
 }

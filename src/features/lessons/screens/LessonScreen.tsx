@@ -5,12 +5,14 @@ import { Button } from "@/src/shared/atoms/Button";
 import { Text } from "@/src/shared/atoms/Text";
 import { Card } from "@/src/shared/components/Card";
 import { Screen } from "@/src/shared/components/Screen";
+import { useFailureToast } from "@/src/shared/hooks/useFailureToast";
 import { goBack } from "@/src/shared/navigation";
 import { changeSettings, useSettings } from "@/src/shared/store/settings";
 import { LESSONS } from "../helpers/catalogue";
 
 export default function LessonScreen(): ReactNode {
     const { t } = useTranslation();
+    const showFailure = useFailureToast();
     const { id } = useLocalSearchParams<{ id: string }>();
     const lessonsDone = useSettings((settings) => settings.lessonsDone);
     const lesson = LESSONS.find((each) => each.id === id);
@@ -20,7 +22,10 @@ export default function LessonScreen(): ReactNode {
     const isDone = lessonsDone.includes(id);
 
     function handleToggle(): void {
-        changeSettings({ lessonsDone: isDone ? lessonsDone.filter((each) => each !== id) : [...lessonsDone, id] });
+        changeSettings(
+            { lessonsDone: isDone ? lessonsDone.filter((each) => each !== id) : [...lessonsDone, id] },
+            showFailure,
+        );
         if (!isDone) goBack();
     }
 

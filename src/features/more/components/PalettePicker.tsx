@@ -9,6 +9,7 @@ import { Tappable } from "@/src/shared/atoms/Tappable";
 import { Text } from "@/src/shared/atoms/Text";
 import { PipInDisc } from "@/src/shared/companion/PipInDisc";
 import { Card } from "@/src/shared/components/Card";
+import { useFailureToast } from "@/src/shared/hooks/useFailureToast";
 import { useTask } from "@/src/shared/hooks/useTask";
 import { useIsOwner, useSpace, useSpaceState } from "@/src/shared/providers/session";
 import { changeSettings } from "@/src/shared/store/settings";
@@ -18,6 +19,7 @@ import { useTheme } from "@/src/shared/theme/useTheme";
 
 export function PalettePicker(): ReactNode {
     const { t } = useTranslation();
+    const showFailure = useFailureToast();
     const { paletteId, scheme } = useTheme();
     const { spaceId, services } = useSpace();
     const isOwner = useIsOwner();
@@ -33,7 +35,7 @@ export function PalettePicker(): ReactNode {
                         key={id}
                         role="radio"
                         aria-checked={id === paletteId}
-                        onPress={() => changeSettings({ paletteId: id })}
+                        onPress={() => changeSettings({ paletteId: id }, showFailure)}
                         style={styles.option}
                     >
                         <View
