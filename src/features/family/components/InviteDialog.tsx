@@ -2,7 +2,8 @@ import { setStringAsync } from "expo-clipboard";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Share, StyleSheet, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
+import { SvgXml } from "react-native-svg";
+import { renderSVG } from "uqr";
 import { Button } from "@/src/shared/atoms/Button";
 import { Notice } from "@/src/shared/atoms/Notice";
 import { Row } from "@/src/shared/atoms/Row";
@@ -11,6 +12,8 @@ import { Dialog } from "@/src/shared/components/Dialog";
 import { FIXED } from "@/src/shared/theme/palettes";
 import { RADIUS, SPACE } from "@/src/shared/theme/tokens";
 import { inviteLink } from "../services/membership";
+
+const QR_SIZE = 160;
 
 interface InviteDialogProps {
     code: string;
@@ -27,7 +30,7 @@ export function InviteDialog({ code, onClose }: InviteDialogProps): ReactNode {
     return (
         <Dialog title={t("family.invites.dialogTitle")} onClose={onClose}>
             <View accessible role="img" aria-label={t("family.invites.qr", { link })} style={styles.qr}>
-                <QRCode value={link} size={160} color={FIXED.black} backgroundColor={FIXED.white} />
+                <SvgXml xml={renderSVG(link, { ecc: "M", border: 0 })} width={QR_SIZE} height={QR_SIZE} />
             </View>
             <Text
                 testID="invite-code"
