@@ -7,7 +7,7 @@ import { MINUTE, SECOND } from "@/src/utils/time";
 import type { FirebaseClients } from "./clients";
 import { rethrow } from "./failures";
 import { firebaseAccounts } from "./firebaseAccounts";
-import { firebaseDirectory } from "./firebaseDirectory";
+import { createFirebaseDirectory } from "./firebaseDirectory";
 import { firestoreTransport } from "./firestoreTransport";
 import { ServerClock } from "./ServerClock";
 
@@ -25,7 +25,7 @@ export function firebaseBackend(clients: FirebaseClients): Backend {
 
     return {
         accounts: firebaseAccounts(clients),
-        directory: firebaseDirectory(clients),
+        directory: createFirebaseDirectory(clients),
         call,
         transport: (spaceId) => firestoreTransport(clients, call, serverClock, spaceId),
 

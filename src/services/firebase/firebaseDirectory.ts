@@ -7,51 +7,42 @@ import {
     where,
     type DocumentData,
     type DocumentReference,
+    type DocumentSnapshot,
     type Query,
     type QueryDocumentSnapshot,
+    type QuerySnapshot,
 } from "firebase/firestore";
 import { doc as liteDoc, updateDoc } from "firebase/firestore/lite";
 import type { Invite, Membership } from "@/src/model/family";
 import type { Directory } from "@/src/services/Backend";
-import { Alarm, systemClock, type Cancel } from "@/src/services/Clock";
-import { SECOND } from "@/src/utils/time";
 import type { FirebaseClients } from "./clients";
 import { rethrow } from "./failures";
+import { RetryingListener } from "./RetryingListener";
 
-const RELISTEN_DELAY = 10 * SECOND;
 const WITH_METADATA = { includeMetadataChanges: true };
 
-/** Firestore ends a listener for good at its first error. */
-function keepListening(listen: (onError: () => void) => Cancel): Cancel {
-    const alarm = new Alarm(systemClock);
-    const start = (): Cancel => listen(() => alarm.set(RELISTEN_DELAY, () => (stop = start())));
-    let stop = start();
-    return () => {
-        alarm.clear();
-        stop();
-    };
+interface QueryHandlers {
+    onServerSnapshot(docs: QueryDocumentSnapshot[]): void;
+    onCachedSnapshot?(): void;
+    onError?(): void;
 }
 
-function watchQuery(source: Query, onDocs: (docs: QueryDocumentSnapshot[]) => void, onCached?: () => void): Cancel {
-    return keepListening((onError) =>
-        onSnapshot(
-            source,
-            WITH_METADATA,
-            (found) => (found.metadata.fromCache ? onCached?.() : onDocs(found.docs)),
-            onError,
-        ),
+function watchQuery(source: Query, { onServerSnapshot, onCachedSnapshot, onError }: QueryHandlers): RetryingListener {
+    function handleSnapshot(snapshot: QuerySnapshot): void {
+        if (snapshot.metadata.fromCache) onCachedSnapshot?.();
+        else onServerSnapshot(snapshot.docs);
+    }
+    return new RetryingListener(
+        (handleError) => onSnapshot(source, WITH_METADATA, handleSnapshot, handleError),
+        onError,
     );
 }
 
-function watchDocument(source: DocumentReference, onData: (data: DocumentData) => void): Cancel {
-    return keepListening((onError) =>
-        onSnapshot(
-            source,
-            WITH_METADATA,
-            (found) => !found.metadata.fromCache && found.exists() && onData(found.data()),
-            onError,
-        ),
-    );
+function watchDocument(source: DocumentReference, onServerData: (data: DocumentData) => void): RetryingListener {
+    function handleSnapshot(snapshot: DocumentSnapshot): void {
+        if (!snapshot.metadata.fromCache && snapshot.exists()) onServerData(snapshot.data());
+    }
+    return new RetryingListener((handleError) => onSnapshot(source, WITH_METADATA, handleSnapshot, handleError));
 }
 
 function toMembership(snapshot: QueryDocumentSnapshot): Membership {
@@ -64,35 +55,53 @@ function toInvite(snapshot: QueryDocumentSnapshot): Invite {
     return { code: snapshot.id, spaceId, expiresAt: expiresAt.toMillis(), revoked, usedCount };
 }
 
-export function firebaseDirectory({ live, lite }: FirebaseClients): Directory {
+export function createFirebaseDirectory({ live, lite }: FirebaseClients): Directory {
+    const membershipListeners = new Set<RetryingListener>();
+
+    function refreshMemberships(): void {
+        for (const listener of membershipListeners) listener.restart();
+    }
+
     return {
-        watchMemberships: (userId, onChange) =>
-            watchQuery(
-                query(collectionGroup(live, "members"), where("userId", "==", userId)),
-                (docs) => onChange(docs.map(toMembership)),
-                () => onChange(undefined),
-            ),
+        watchMemberships(userId, onChange) {
+            const listener = watchQuery(query(collectionGroup(live, "members"), where("userId", "==", userId)), {
+                onServerSnapshot: (docs) => onChange(docs.map(toMembership)),
+                onCachedSnapshot: () => onChange(undefined),
+            });
+            membershipListeners.add(listener);
+            return () => {
+                membershipListeners.delete(listener);
+                listener.stop();
+            };
+        },
 
         watchSpace(spaceId, onChange) {
-            const stops = [
+            const listeners = [
                 watchDocument(doc(live, "spaces", spaceId), ({ ownerId, puppyId, paletteId }) =>
                     onChange({ space: { ownerId, puppyId, paletteId } }),
                 ),
                 watchDocument(doc(live, "entitlements", spaceId), ({ status, plan, expiresAt }) =>
                     onChange({ entitlement: { status, plan, expiresAt: expiresAt.toMillis() } }),
                 ),
-                watchQuery(query(collection(live, "spaces", spaceId, "members"), where("active", "==", true)), (docs) =>
-                    onChange({ members: docs.map(toMembership) }),
-                ),
+                watchQuery(query(collection(live, "spaces", spaceId, "members"), where("active", "==", true)), {
+                    onServerSnapshot: (docs) => onChange({ members: docs.map(toMembership) }),
+                    // The SDK reports `permission-denied` at once, but holds back the changed membership until the
+                    // server next marks the stream as consistent. Restarting a listener forces that marker.
+                    onError: refreshMemberships,
+                }),
             ];
-            return () => stops.forEach((stop) => stop());
+            return () => listeners.forEach((listener) => listener.stop());
         },
 
-        watchInvites: ({ userId, spaceId }, onChange) =>
-            watchQuery(
-                query(collection(live, "invites"), where("createdBy", "==", userId), where("spaceId", "==", spaceId)),
-                (docs) => onChange(docs.map(toInvite)),
-            ),
+        watchInvites({ userId, spaceId }, onChange) {
+            const invites = query(
+                collection(live, "invites"),
+                where("createdBy", "==", userId),
+                where("spaceId", "==", spaceId),
+            );
+            const listener = watchQuery(invites, { onServerSnapshot: (docs) => onChange(docs.map(toInvite)) });
+            return () => listener.stop();
+        },
 
         savePalette: (spaceId, paletteId) => updateDoc(liteDoc(lite, "spaces", spaceId), { paletteId }).catch(rethrow),
     };
