@@ -99,6 +99,13 @@ export class Phone {
         await expect(this.text("Today's routine")).toBeVisible();
     }
 
+    /** Exports a backup, which waits for the first load, and returns to Today. */
+    async waitForFirstLoad() {
+        await this.tab("More");
+        await this.download("Export backup");
+        await this.tab("Today");
+    }
+
     async signUp(name: string, email = `${crypto.randomUUID()}@pupfolk.test`) {
         await this.tap("Create account");
         await this.fill({ Name: name, Email: email, Password: PASSWORD });
