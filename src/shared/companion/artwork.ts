@@ -1,7 +1,6 @@
 // Pip as plain paths on a 200 × 200 canvas. The app draws them with react-native-svg, and the icon script with sharp.
 
-export const MOODS = ["greeting", "curious", "pleased", "proud", "asleep"] as const;
-export type Mood = (typeof MOODS)[number];
+export type Mood = "greeting" | "curious" | "pleased" | "proud" | "asleep";
 
 export interface Shape {
     d: string;

@@ -45,7 +45,7 @@ function assemble(
 }
 
 /** The whole space, unsent entries included. It rejects rather than give part of the history. */
-export function readBackup(space: SpaceSession): Promise<Backup> {
+function readBackup(space: SpaceSession): Promise<Backup> {
     return space.readWhole(async (data) => {
         const [puppies, routineItems, events, allTicks, healthRecords] = await Promise.all([
             data.find("puppies"),

@@ -43,7 +43,7 @@ export const FIELDS_OF: Record<RecordType, DraftField[]> = {
 
 const NO_TEXT = { nextDue: "", name: "", dose: "", reason: "", notes: "", text: "", weight: "", ounces: "", price: "" };
 
-export function draftOf(record: RecordContent | undefined, now: Instant, habits: Habits): RecordDraft {
+function createDraft(record: RecordContent | undefined, now: Instant, habits: Habits): RecordDraft {
     const typed = (value: number | string): string => String(value).replace(".", habits.decimalComma ? "," : ".");
     const today = dayOf(now);
     const draft: RecordDraft = {
@@ -78,7 +78,7 @@ export function recordForm(
     now: () => Instant,
     habits: Habits,
 ): RecordForm {
-    const initial = draftOf(record, now(), habits);
+    const initial = createDraft(record, now(), habits);
     const pastDay = notAfter(requiredDay, dayOf(now()));
 
     // A number that was not retyped keeps its stored value, which its text may only round.

@@ -22,7 +22,7 @@ export interface Overview {
 }
 
 /** The median gap between consecutive potty events of the last seven days. */
-export async function readUsualInterval(data: SpaceReader, now: Instant): Promise<number | undefined> {
+async function readUsualInterval(data: SpaceReader, now: Instant): Promise<number | undefined> {
     const trips = await data.find("events", { tag: "potty", from: now - INTERVAL_SPAN, to: now + CLOCK_SLACK });
     const gaps = trips.flatMap((trip, index) => {
         const before = trips[index + 1];
