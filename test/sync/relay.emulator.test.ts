@@ -5,7 +5,7 @@ import { connectAs } from "../support/client";
 import { plantFamily } from "../support/family";
 import { parcelOf } from "../support/offlineSpace";
 import { emulatorStage } from "./support/emulatorStage";
-import { play } from "./support/play";
+import { runScenario } from "./support/runScenario";
 import { scenarios } from "./support/scenario";
 
 const arbitrary = scenarios({ members: 3, steps: { minLength: 60, maxLength: 60 }, pauses: [0, 10, 40, 120, 400] });
@@ -15,8 +15,8 @@ const samples = fc.sample(arbitrary, {
 });
 
 test.each(samples)(
-    "nothing is lost against the real rules, through a relay that cuts and stalls (seed $seed)",
-    async (scenario) => play(scenario, await emulatorStage(scenario.devices.length)),
+    "the sync invariants hold against the emulators, through a fault-injecting relay (seed $seed)",
+    async (scenario) => runScenario(scenario, await emulatorStage(scenario.devices.length)),
     5 * MINUTE,
 );
 

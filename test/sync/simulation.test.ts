@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { HOUR, MINUTE } from "@/src/utils/time";
-import { play } from "./support/play";
+import { runScenario } from "./support/runScenario";
 import { scenarios } from "./support/scenario";
 import { simulatedStage } from "./support/simulatedStage";
 
@@ -9,11 +9,11 @@ const seed = Number(process.env.SEED ?? 1);
 const pauses = [0, 0, 3, 10, 40, 40, 120, 120, 400, 400, 1500, 1500, 5000, 12_000, 25_000, 6 * MINUTE];
 
 test(
-    `nothing is lost, doubled or brought back in ${numRuns} troubled families`,
+    `the sync invariants hold in ${numRuns} fault-injection scenarios`,
     () =>
         fc.assert(
             fc.asyncProperty(scenarios({ members: 11, steps: { maxLength: 80 }, pauses }), (scenario) =>
-                play(scenario, simulatedStage(scenario.devices.length)),
+                runScenario(scenario, simulatedStage(scenario.devices.length)),
             ),
             { numRuns, seed, includeErrorInReport: true },
         ),
