@@ -12,7 +12,7 @@ import { Connection } from "./Connection";
 import { SpaceSession } from "./SpaceSession";
 import { untilState } from "./untilState";
 
-const MEMBERSHIP_PATIENCE = 20 * SECOND;
+const MEMBERSHIP_TIMEOUT = 20 * SECOND;
 
 /** A space that this person has lost. Its unsent entries stay on the phone until they have seen the notice. */
 export interface EndedSpace {
@@ -55,6 +55,7 @@ export class AccountSession {
 
     private readonly steps = new SerialQueue();
     private readonly retry: Alarm;
+    private latestMemberships: Membership[] = [];
     private stopWatching: Cancel | undefined;
     private closed = false;
 
@@ -165,17 +166,19 @@ export class AccountSession {
         this.stopWatching = this.services.backend.directory.watchMemberships(this.account.id, (memberships) => {
             if (!memberships) return this.connection.doubt();
             this.connection.confirm();
-            this.follow(memberships);
+            this.latestMemberships = memberships;
+            this.scheduleReconcile();
         });
     }
 
-    private follow(memberships: Membership[]): void {
+    /** Reads `latestMemberships` when its turn comes, so that a retry never applies an outdated list. */
+    private scheduleReconcile(): void {
         void this.steps.run(async () => {
             this.retry.clear();
             try {
-                if (!this.closed) await this.reconcile(memberships);
+                if (!this.closed) await this.reconcile(this.latestMemberships);
             } catch (error) {
-                this.retry.set(retryDelay(error), () => this.follow(memberships));
+                this.retry.set(retryDelay(error), () => this.scheduleReconcile());
             }
         });
     }
@@ -219,6 +222,6 @@ export class AccountSession {
     }
 
     private until<T>(pick: (state: AccountState) => T | false | undefined): Promise<T> {
-        return untilState(this.state, pick, this.services.clock, MEMBERSHIP_PATIENCE);
+        return untilState(this.state, pick, this.services.clock, MEMBERSHIP_TIMEOUT);
     }
 }

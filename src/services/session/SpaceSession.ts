@@ -12,11 +12,12 @@ import { readJson, removeFolder, saveJson } from "@/src/services/storage/KeyValu
 import type { Change } from "@/src/services/sync/changes";
 import type { SpaceReader } from "@/src/services/sync/SpaceReader";
 import { SpaceSync } from "@/src/services/sync/SpaceSync";
+import { SerialQueue } from "@/src/utils/SerialQueue";
 import { MINUTE, SECOND } from "@/src/utils/time";
 import { untilState } from "./untilState";
 
 const PLAN_CHECK_EVERY = 5 * MINUTE;
-const PAGE_PATIENCE = 20 * SECOND;
+const PAGE_TIMEOUT = 20 * SECOND;
 
 export interface SpaceState extends SpaceDetails {
     me: Membership;
@@ -33,6 +34,7 @@ export class SpaceSession implements SpaceAddress {
     readonly userId: string;
     readonly state: StoreApi<SpaceState>;
 
+    private readonly detailWrites = new SerialQueue();
     private readonly planAlarm: Alarm;
     private stopWatching: Cancel | undefined;
     private closed = false;
@@ -114,7 +116,7 @@ export class SpaceSession implements SpaceAddress {
                     this.data.status,
                     (status) => status !== before,
                     this.services.clock,
-                    PAGE_PATIENCE,
+                    PAGE_TIMEOUT,
                 ).catch((error: unknown) => {
                     throw new Failure("history-incomplete", error);
                 });
@@ -131,7 +133,7 @@ export class SpaceSession implements SpaceAddress {
         if (!onScreen) return;
         let planSeen = false;
         this.stopWatching = this.services.backend.directory.watchSpace(this.spaceId, (details) => {
-            this.learn(details);
+            this.updateDetails(details);
             if (details.entitlement && !planSeen) this.watchPlan();
             planSeen ||= details.entitlement !== undefined;
         });
@@ -139,7 +141,9 @@ export class SpaceSession implements SpaceAddress {
 
     /** Has the server ask the store again, so that a renewal arrives without the owner opening the app. */
     async refreshPlan(): Promise<void> {
-        this.learn({ entitlement: await this.services.backend.call("refreshEntitlement", { spaceId: this.spaceId }) });
+        this.updateDetails({
+            entitlement: await this.services.backend.call("refreshEntitlement", { spaceId: this.spaceId }),
+        });
     }
 
     async close(): Promise<void> {
@@ -147,6 +151,7 @@ export class SpaceSession implements SpaceAddress {
         this.disconnect();
         await this.photos.close();
         await this.data.close();
+        await this.detailWrites.idle();
     }
 
     /** Closes, and removes from the phone all that the server also has. */
@@ -162,15 +167,17 @@ export class SpaceSession implements SpaceAddress {
         this.planAlarm.clear();
     }
 
-    private learn(news: SpaceDetails): void {
+    private updateDetails(changes: SpaceDetails): void {
         if (this.closed) return;
-        const { me, ...before } = this.state.getState();
-        const details = { ...before, ...news };
-        if (JSON.stringify(details) === JSON.stringify(before)) return;
-        this.state.setState(news);
-        if (news.entitlement && news.entitlement.status !== "expired") this.data.sendNow();
-        // Only a head start for the next launch; the server says it all again then.
-        saveJson(this.services.storage, `${copyFolder(this)}/details`, details).catch(() => undefined);
+        const { me, ...previousDetails } = this.state.getState();
+        const details = { ...previousDetails, ...changes };
+        if (JSON.stringify(details) === JSON.stringify(previousDetails)) return;
+        this.state.setState(changes);
+        if (changes.entitlement && changes.entitlement.status !== "expired") this.data.sendNow();
+        // The stored value is a cache that the listeners refill at the next start, so a failed write is ignored.
+        this.detailWrites
+            .run(() => saveJson(this.services.storage, `${copyFolder(this)}/details`, details))
+            .catch(() => undefined);
     }
 
     private watchPlan(): void {
